@@ -1,0 +1,25 @@
+const { palette, radii, measures, typeScale, fontFaces } = require('./src/shared/theme/tokens');
+
+const mapValues = (object, convert) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value)]));
+const px = (points) => `${points}px`;
+// Only type is in rem, so the browser's text size grows the text alone, as a phone's does.
+const rem = (points) => `${points / 16}rem`;
+const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 12, 14, 16, 20, 24];
+
+module.exports = {
+  content: ['./src/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: { ...palette, transparent: 'transparent' },
+    spacing: {
+      ...Object.fromEntries(steps.map((step) => [step, px(step * 4)])),
+      ...mapValues(measures, px),
+      px: '1px',
+    },
+    borderRadius: { ...mapValues(radii, px), full: '9999px' },
+    fontSize: mapValues(typeScale, ([size, line]) => [rem(size), rem(line)]),
+    extend: { fontFamily: mapValues(fontFaces, (face) => [face, 'sans-serif']) },
+  },
+};
