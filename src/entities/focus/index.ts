@@ -1,0 +1,2 @@
+export * from './focus';
+export * from './focus-store';

@@ -1,0 +1,5 @@
+export * from './space';
+export * from './space-name-field';
+export * from './space-picker';
+export * from './space-search';
+export * from './space-store';

@@ -1,0 +1,2 @@
+export { eraseEverything } from './erase';
+export { useBackup } from './use-backup';

@@ -1,0 +1,1 @@
+export { confirmEndFocus, describeFocus } from './end-focus';

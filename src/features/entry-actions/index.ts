@@ -1,0 +1,4 @@
+export * from './change-entries';
+export * from './entry-prompts';
+export * from './photos';
+export * from './save-entry';

@@ -1,0 +1,2 @@
+export * from './journal-choices';
+export * from './journal-state';
