@@ -1,0 +1,1 @@
+export { FollowThroughScreen } from './follow-through-screen';

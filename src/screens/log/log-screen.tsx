@@ -1,0 +1,81 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { focusTally, readActiveFocus } from '@/entities/focus';
+import { useJournalState } from '@/features/journal-filter';
+import { read, useLiveRead } from '@/shared/db';
+import { useFailure } from '@/shared/lib/use-failure';
+import { useAppNavigation, type RouteProps } from '@/shared/navigation';
+import { useTextScale } from '@/shared/platform/text-scale';
+import {
+  Button,
+  COLUMN,
+  EmptyState,
+  Grabber,
+  Heading,
+  QuestionHost,
+  Text,
+  ToastHost,
+} from '@/shared/ui';
+import { LogForm } from './log-form';
+import { readOpening, type LogOpening } from './log-opening';
+
+function useOpening(edit?: string, like?: string): LogOpening | null | undefined {
+  const [opening, setOpening] = useState<LogOpening | null>();
+  const fail = useFailure();
+  useEffect(() => {
+    const journalSpaceIds = useJournalState.getState().choices.spaceIds;
+    read((sql) => readOpening(sql, { edit, like, journalSpaceIds }, new Date())).then(
+      setOpening,
+      fail,
+    );
+  }, [edit, like, fail]);
+  return opening;
+}
+
+function FocusLine(): ReactElement | null {
+  const focus = useLiveRead(readActiveFocus);
+  if (!focus) return null;
+  return (
+    <Text variant="secondary" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+      {`Focus: ${focus.spaceName} · ${focusTally(focus)}`}
+    </Text>
+  );
+}
+
+export function LogScreen({ route }: RouteProps<'Log'>): ReactElement {
+  const { edit, like } = route.params ?? {};
+  const navigation = useAppNavigation();
+  const opening = useOpening(edit, like);
+  const insets = useSafeAreaInsets();
+  const cancelWidth = 24 + 56 * useTextScale();
+  // iOS draws the sheet itself, already clear of the status bar.
+  const top = Platform.OS === 'ios' ? 0 : insets.top;
+
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: top }}>
+      <View className={`flex-1 rounded-t-sheet border-t border-line bg-card ${COLUMN}`}>
+        <View className="absolute inset-x-0 -top-0.5">{Platform.OS === 'ios' && <Grabber />}</View>
+        <View className="min-h-field flex-row items-center gap-3 pl-gutter pr-3">
+          <View className="flex-1 py-0.5">
+            <Heading level={1} variant="heading" maxFontSizeMultiplier={1.5}>
+              {edit === undefined ? 'Log item' : 'Edit item'}
+            </Heading>
+            {opening?.focus && <FocusLine />}
+          </View>
+          <Button kind="link" tone="soft" label="Cancel" onPress={() => navigation.goBack()} />
+        </View>
+        {opening && <LogForm opening={opening} />}
+        {opening === null && (
+          <EmptyState
+            icon="trash-outline"
+            title="This entry no longer exists"
+            message="It was deleted, so there is nothing to edit."
+          />
+        )}
+      </View>
+      <QuestionHost />
+      <ToastHost edge="top" offset={top + 4} roomOnRight={cancelWidth} />
+    </View>
+  );
+}

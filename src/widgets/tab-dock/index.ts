@@ -1,0 +1,1 @@
+export { TabDock, TABS } from './tab-dock';
