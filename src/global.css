@@ -15,6 +15,8 @@ body {
 
 #root {
   display: flex;
+  /* A hidden toast lies below the screen, and "hidden" would still let focus scroll to it. */
+  overflow: clip;
 }
 
 [tabindex]:focus-visible,

@@ -17,7 +17,7 @@ function RootToastHost(): ReactElement {
 
 export function AppRoot(): ReactElement {
   return (
-    <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor: palette.page }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
       <SafeAreaProvider>
         <KeyboardRoot>
           <StatusBar style="light" />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Field, Notice, type FieldProps } from '@/shared/ui';
+import { Button, Field, Notice, useLargeText, type FieldProps } from '@/shared/ui';
 
 interface SpaceNameFieldProps extends Omit<FieldProps, 'label'> {
   problem: string | undefined;
@@ -8,15 +8,16 @@ interface SpaceNameFieldProps extends Omit<FieldProps, 'label'> {
 }
 
 export function SpaceNameField({ problem, onAdd, ...field }: SpaceNameFieldProps): ReactElement {
+  const largeText = useLargeText();
   return (
     <View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Field
           label="Space name"
           returnKeyType="done"
           submitBehavior="submit"
           invalid={problem !== undefined}
-          className="flex-1"
+          className={largeText ? 'w-full' : 'flex-1'}
           onSubmitEditing={onAdd}
           {...field}
         />

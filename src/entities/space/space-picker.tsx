@@ -16,11 +16,12 @@ interface Option {
   space?: Space;
 }
 
-function quickOptions(spaces: Space[]): Option[] {
+function quickOptions(spaces: Space[], firstId: string | null): Option[] {
+  const ordered = [...spaces].sort((a, b) => Number(b.id === firstId) - Number(a.id === firstId));
   const taken = new Set(spaces.map((space) => nameKey(space.name)));
   const common = COMMON_SPACES.filter((name) => !taken.has(nameKey(name)));
   return [
-    ...spaces.slice(0, QUICK_CHIPS).map((space) => ({ name: space.name, space })),
+    ...ordered.slice(0, QUICK_CHIPS).map((space) => ({ name: space.name, space })),
     ...common.slice(0, Math.max(0, COMMON_SPACES.length - spaces.length)).map((name) => ({ name })),
   ];
 }
@@ -44,7 +45,7 @@ export function SpacePicker(props: SpacePickerProps): ReactElement {
   const { spaces, chosenId, focusId, newName, newNameProblem, newNameRef } = props;
   const { onChoose, onNewName, onAdd } = props;
   // Fixed on opening, so that no chip moves from under the thumb as spaces are used.
-  const [quick] = useState(() => quickOptions(spaces));
+  const [quick] = useState(() => quickOptions(spaces, focusId ?? chosenId));
   const [showAll, setShowAll] = useState(false);
   const [problem, setProblem] = useState<string>();
   const [typedEarlier, setTypedEarlier] = useState(newName !== null);

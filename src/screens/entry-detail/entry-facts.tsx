@@ -12,9 +12,16 @@ import { useToday } from '@/shared/platform/clock';
 import { Button, Card, Divider, Icon, Text, Touch } from '@/shared/ui';
 import type { EntryDetails } from './entry-details';
 
-function Fact({ name, children }: { name: string; children: string }): ReactElement {
+interface FactProps {
+  name: string;
+  children: string;
+  /** Shares a row with a control. */
+  beside?: boolean;
+}
+
+function Fact({ name, children, beside }: FactProps): ReactElement {
   return (
-    <View accessible className="shrink grow gap-0.5 px-3.5 py-3">
+    <View accessible className={`gap-0.5 px-3.5 py-3 ${beside ? 'min-w-[170px] flex-1' : ''}`}>
       <Text variant="label">{name}</Text>
       <Text>{children}</Text>
     </View>
@@ -48,7 +55,9 @@ export function EntryFacts({ entry, space, focus }: EntryDetails): ReactElement 
         className="flex-row items-center pr-3.5"
         onPress={openSpace}
       >
-        <Fact name="Space">{spaceName}</Fact>
+        <Fact beside name="Space">
+          {spaceName}
+        </Fact>
         <Icon name="chevron-forward" tone="soft" />
       </Touch>
       {Object.entries(facts).map(([name, text]) =>
@@ -71,7 +80,9 @@ export function FollowThroughCard({ entry, task }: EntryDetails): ReactElement {
   return (
     <Card>
       <View className="flex-row flex-wrap items-center">
-        <Fact name="Follow-through">{task ? status : 'Not needed'}</Fact>
+        <Fact beside name="Follow-through">
+          {task ? status : 'Not needed'}
+        </Fact>
         {task && (
           <Button
             kind="pill"

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Outcome } from '@/entities/entry';
 import { queueSource, type QueuedTask, type TaskStatus } from '@/entities/task';
 import { useLiveLists, type ListPlan } from '@/shared/db';
-import { EmptyState, Screen, Segment, useContentPadding } from '@/shared/ui';
+import { EmptyState, List, Screen, Segment, useContentPadding } from '@/shared/ui';
 import { TaskRow } from './task-row';
 
 const STATUSES: Record<TaskStatus, string> = { todo: 'To do', completed: 'Completed' };
@@ -35,7 +34,7 @@ export function FollowThroughScreen(): ReactElement {
         <Segment label="Status" options={STATUSES} value={status} onChange={setStatus} />
       </View>
       {shown && (
-        <FlashList
+        <List
           key={shown.query}
           data={rows}
           keyExtractor={(task) => task.id}

@@ -37,7 +37,11 @@ export function TaskRow({ task }: { task: Row }): ReactElement {
   const entry = { id: task.entryId, name: task.name };
   const toDo = task.status === 'todo';
   // Rows are recycled with their swipe.
-  useEffect(() => swipe.current?.reset(), [task.id]);
+  const settle = (): void => {
+    swiping.current = false;
+    swipe.current?.reset();
+  };
+  useEffect(() => settle(), [task.id]);
 
   const row = (
     <View testID="task-row" className={`flex-row flex-wrap items-center justify-end ${ROW_FRAME}`}>
@@ -59,7 +63,6 @@ export function TaskRow({ task }: { task: Row }): ReactElement {
         className={`flex-1 gap-1 py-3 pr-3 ${toDo ? '' : 'pl-3.5'}`}
         style={{ minWidth: 170 }}
         // In the browser, the release that ends a swipe also counts as a press.
-        onPressIn={() => (swiping.current = false)}
         onPress={() => swiping.current || navigation.navigate('Entry', { id: task.entryId })}
       >
         <Text strong>{task.name}</Text>
@@ -93,9 +96,8 @@ export function TaskRow({ task }: { task: Row }): ReactElement {
           renderLeftActions={underlay}
           renderRightActions={underlay}
           onSwipeableOpenStartDrag={() => (swiping.current = true)}
-          onSwipeableWillOpen={() =>
-            void completeWithUndo(entry).then(() => swipe.current?.reset())
-          }
+          onSwipeableWillOpen={() => void completeWithUndo(entry).then(settle)}
+          onSwipeableClose={settle}
         >
           {row}
         </Swipeable>

@@ -4,8 +4,7 @@ import { OUTCOME_LOOKS, OutcomeTag, Thumbnail, type JournalRow } from '@/entitie
 import { useMoneyFormat } from '@/entities/settings';
 import { clockTime, dateAndTime } from '@/shared/lib/date-words';
 import { useToday } from '@/shared/platform/clock';
-import { useTextScale } from '@/shared/platform/text-scale';
-import { CheckMark, Icon, ROW_FRAME, Text, Touch } from '@/shared/ui';
+import { CheckMark, Icon, ROW_FRAME, Text, Touch, useLargeText } from '@/shared/ui';
 import { setSelected, useSelection } from './selection';
 
 interface EntryRowProps {
@@ -21,7 +20,7 @@ const MENU_ACTION = [{ name: 'longpress', label: 'More actions' }];
 export function EntryRow({ row, underSpace, onOpen, onMenu }: EntryRowProps): ReactElement {
   const today = useToday();
   const money = useMoneyFormat();
-  const stacked = useTextScale() > 1.3;
+  const largeText = useLargeText();
   const selecting = useSelection((selection) => selection.active);
   const selected = useSelection((selection) => selection.marks.has(row.id));
 
@@ -31,11 +30,6 @@ export function EntryRow({ row, underSpace, onOpen, onMenu }: EntryRowProps): Re
   const toDo = row.taskStatus === 'todo';
   const spoken = [row.name, OUTCOME_LOOKS[row.outcome].label, space, time, value, toDo && 'To do'];
 
-  const timeText = (
-    <Text variant="secondary" tone="soft">
-      {time}
-    </Text>
-  );
   return (
     <Touch
       testID="journal-row"
@@ -49,13 +43,15 @@ export function EntryRow({ row, underSpace, onOpen, onMenu }: EntryRowProps): Re
       onAccessibilityAction={() => onMenu(row)}
     >
       {selecting && <CheckMark checked={selected} />}
-      {!(selecting && stacked) && <Thumbnail outcome={row.outcome} photoPath={row.photoPath} />}
+      {!(selecting && largeText) && <Thumbnail outcome={row.outcome} photoPath={row.photoPath} />}
       <View className="flex-1 gap-1">
-        <View className={stacked ? '' : 'flex-row gap-2'}>
-          <Text strong className={stacked ? '' : 'flex-1'}>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text strong className="max-w-full grow">
             {row.name}
           </Text>
-          {timeText}
+          <Text variant="secondary" tone="soft" className="max-w-full">
+            {time}
+          </Text>
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <OutcomeTag outcome={row.outcome} />
@@ -73,7 +69,7 @@ export function EntryRow({ row, underSpace, onOpen, onMenu }: EntryRowProps): Re
             </View>
           )}
           {value !== null && (
-            <Text strong variant="secondary" className={stacked ? '' : 'ml-auto'}>
+            <Text strong variant="secondary" className="ml-auto">
               {value}
             </Text>
           )}

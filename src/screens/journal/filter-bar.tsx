@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { OUTCOME_LOOKS, OUTCOMES, sumFor, type Tally } from '@/entities/entry';
 import type { Space } from '@/entities/space';
 import { chooseInJournal, useJournalState } from '@/features/journal-filter';
 import { toggled } from '@/shared/lib/toggled';
-import { useTextScale } from '@/shared/platform/text-scale';
 import { measures } from '@/shared/theme';
-import { Chip, SearchField } from '@/shared/ui';
+import { Chip, SearchField, useLargeText } from '@/shared/ui';
 import { DatesSheet } from './dates-sheet';
 import { SpaceFilterSheet } from './space-filter-sheet';
 
@@ -18,7 +17,9 @@ interface FilterBarProps {
 export function FilterBar({ tallies, spaces }: FilterBarProps): ReactElement {
   const { outcomes, spaceIds, dates, search } = useJournalState((state) => state.choices);
   const [sheet, setSheet] = useState<'space' | 'dates' | null>(null);
-  const largeText = useTextScale() > 1.15;
+  const largeText = useLargeText();
+  // On the narrowest phones the search field needs their room.
+  const chevron = useWindowDimensions().width < 360 ? undefined : 'chevron-down';
   const closeSheet = (): void => setSheet(null);
 
   return (
@@ -26,20 +27,20 @@ export function FilterBar({ tallies, spaces }: FilterBarProps): ReactElement {
       <View className="flex-row flex-wrap gap-2 px-gutter">
         <SearchField
           label="Search"
-          className={largeText || search !== '' ? 'min-w-[150px] flex-1' : 'min-w-24 flex-1'}
+          className={largeText ? 'w-full' : 'flex-1'}
           value={search}
           onChangeText={(text) => chooseInJournal({ search: text })}
         />
         <Chip
           label="Space"
-          trailingIcon="chevron-down"
+          trailingIcon={chevron}
           chosen={spaceIds.length > 0}
           aria-expanded={sheet === 'space'}
           onPress={() => setSheet('space')}
         />
         <Chip
           label="Dates"
-          trailingIcon="chevron-down"
+          trailingIcon={chevron}
           chosen={dates.kind !== 'any'}
           aria-expanded={sheet === 'dates'}
           onPress={() => setSheet('dates')}

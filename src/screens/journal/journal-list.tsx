@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { EVERY_ENTRY, narrows, type JournalRow } from '@/entities/entry';
 import { clearJournalFilters } from '@/features/journal-filter';
 import { useAppNavigation } from '@/shared/navigation';
-import { EmptyState, ReadOn, useContentPadding } from '@/shared/ui';
+import { EmptyState, List, ReadOn, useContentPadding } from '@/shared/ui';
 import { DayHeader } from './day-header';
 import { EntryRow } from './entry-row';
 import type { JournalItem } from './journal-items';
@@ -86,7 +86,7 @@ export function JournalList({
 
   return (
     <>
-      <FlashList
+      <List
         ref={list}
         testID="journal-list"
         data={items}
@@ -96,8 +96,6 @@ export function JournalList({
         stickyHeaderIndices={items?.flatMap((item, index) => (item.kind === 'day' ? index : []))}
         ListHeaderComponent={header}
         ListEmptyComponent={items ? empty : null}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: padding.paddingBottom }}
       />
       <Reveal journal={journal} onOpenSpace={onToggleSpace} onFound={bringIntoView} />

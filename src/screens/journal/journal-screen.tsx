@@ -1,12 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { sumOf, type JournalRow } from '@/entities/entry';
+import { narrows, sumOf, type JournalRow } from '@/entities/entry';
 import { updateSettings, useSettings, type JournalView } from '@/entities/settings';
 import { useBackup } from '@/features/backup';
 import { filterFor, useJournalState } from '@/features/journal-filter';
 import { write } from '@/shared/db';
 import { useToday } from '@/shared/platform/clock';
-import { useTextScale } from '@/shared/platform/text-scale';
-import { attempt, Screen, Segment } from '@/shared/ui';
+import { attempt, Screen, Segment, useLargeText } from '@/shared/ui';
 import { FilterBar } from './filter-bar';
 import type { JournalQuery } from './journal-items';
 import { JournalList } from './journal-list';
@@ -31,7 +30,7 @@ export function JournalScreen(): ReactElement {
   const { tallies, allTallies, spaces } = journal;
   const { exportCsv, dialog: csvDialog } = useBackup();
   // Large text would leave the rows no room under fixed controls.
-  const controlsScroll = useTextScale() > 1.3;
+  const controlsScroll = useLargeText() && !selecting;
 
   // What a filter hides must not be acted on.
   const filterKey = JSON.stringify(filter);
@@ -49,19 +48,25 @@ export function JournalScreen(): ReactElement {
     setToggles((old) => [...old.filter((toggle) => toggle.spaceId !== spaceId), { spaceId, open }]);
   const closeMenu = (): void => setMenu(null);
 
-  const controls = (
+  const nothingLogged =
+    journal.items?.length === 0 &&
+    !narrows(filter) &&
+    !narrows(journal.shown?.query.filter ?? filter);
+  const controls = nothingLogged ? null : (
     <>
       {selecting ? (
         <SelectionBar filter={filter} matching={sumOf(tallies ?? []).items} spaces={spaces} />
       ) : (
         <FilterBar tallies={allTallies} spaces={spaces} />
       )}
-      <SummaryLine
-        filter={filter}
-        tallies={tallies}
-        spaces={spaces}
-        onMenu={() => setMenu('view')}
-      />
+      {!selecting && (
+        <SummaryLine
+          filter={filter}
+          tallies={tallies}
+          spaces={spaces}
+          onMenu={() => setMenu('view')}
+        />
+      )}
     </>
   );
 

@@ -70,7 +70,7 @@ export function SelectionBar({ filter, matching, spaces }: SelectionBarProps): R
     });
 
   return (
-    <View role="toolbar" aria-label="Selection" className="gap-2">
+    <View role="toolbar" aria-label="Selection" className="gap-2 pb-2">
       <View className="flex-row flex-wrap items-center gap-x-2 pl-gutter pr-3">
         <IconButton icon="close" label="Stop selecting" onPress={endSelection} />
         <Text role="status" variant="section" className="grow pl-1">

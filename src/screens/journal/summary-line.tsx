@@ -32,7 +32,7 @@ export function SummaryLine({ filter, tallies, spaces, onMenu }: SummaryLineProp
   ];
 
   return (
-    <View className="min-h-target flex-row flex-wrap items-center justify-end pl-gutter pr-2">
+    <View className="min-h-target flex-row flex-wrap content-center items-center justify-end pl-gutter pr-2">
       <View className="min-w-[130px] flex-1 py-1">
         <Text testID="journal-summary" role="status" variant="secondary" tone="soft">
           <Text strong variant="secondary">

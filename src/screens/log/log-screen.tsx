@@ -6,7 +6,6 @@ import { useJournalState } from '@/features/journal-filter';
 import { read, useLiveRead } from '@/shared/db';
 import { useFailure } from '@/shared/lib/use-failure';
 import { useAppNavigation, type RouteProps } from '@/shared/navigation';
-import { useTextScale } from '@/shared/platform/text-scale';
 import {
   Button,
   COLUMN,
@@ -16,6 +15,7 @@ import {
   QuestionHost,
   Text,
   ToastHost,
+  useLargeText,
 } from '@/shared/ui';
 import { LogForm } from './log-form';
 import { readOpening, type LogOpening } from './log-opening';
@@ -37,7 +37,7 @@ function FocusLine(): ReactElement | null {
   const focus = useLiveRead(readActiveFocus);
   if (!focus) return null;
   return (
-    <Text variant="secondary" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+    <Text variant="secondary" tone="accent" numberOfLines={1}>
       {`Focus: ${focus.spaceName} · ${focusTally(focus)}`}
     </Text>
   );
@@ -48,9 +48,11 @@ export function LogScreen({ route }: RouteProps<'Log'>): ReactElement {
   const navigation = useAppNavigation();
   const opening = useOpening(edit, like);
   const insets = useSafeAreaInsets();
-  const cancelWidth = 24 + 56 * useTextScale();
+
   // iOS draws the sheet itself, already clear of the status bar.
   const top = Platform.OS === 'ios' ? 0 : insets.top;
+  // Beside Cancel or below it, so that a tap meant for Cancel never lands on Undo.
+  const toastPlace = useLargeText() ? { offset: top + 72 } : { offset: top + 4, roomOnRight: 88 };
 
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: top }}>
@@ -58,7 +60,7 @@ export function LogScreen({ route }: RouteProps<'Log'>): ReactElement {
         <View className="absolute inset-x-0 -top-0.5">{Platform.OS === 'ios' && <Grabber />}</View>
         <View className="min-h-field flex-row items-center gap-3 pl-gutter pr-3">
           <View className="flex-1 py-0.5">
-            <Heading level={1} variant="heading" maxFontSizeMultiplier={1.5}>
+            <Heading level={1} variant="heading">
               {edit === undefined ? 'Log item' : 'Edit item'}
             </Heading>
             {opening?.focus && <FocusLine />}
@@ -75,7 +77,7 @@ export function LogScreen({ route }: RouteProps<'Log'>): ReactElement {
         )}
       </View>
       <QuestionHost />
-      <ToastHost edge="top" offset={top + 4} roomOnRight={cancelWidth} />
+      <ToastHost edge="top" {...toastPlace} />
     </View>
   );
 }

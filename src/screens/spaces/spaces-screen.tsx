@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -14,6 +13,7 @@ import {
   attempt,
   EmptyState,
   IconButton,
+  List,
   MenuSheet,
   ROW_FRAME,
   Screen,
@@ -107,7 +107,7 @@ export function SpacesScreen(): ReactElement {
         <AddSpaceForm />
       </View>
       {spaces && (
-        <FlashList
+        <List
           data={spaces}
           keyExtractor={(space) => space.id}
           renderItem={({ item, index }) => (
@@ -119,8 +119,6 @@ export function SpacesScreen(): ReactElement {
             />
           )}
           maintainVisibleContentPosition={{ disabled: true }}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
           ListEmptyComponent={
             <EmptyState
               icon="home"

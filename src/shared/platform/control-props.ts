@@ -1,5 +1,8 @@
-/** What a control needs beyond React Native's own props. Phones need nothing. */
+// What keyboards and pointers need in a browser. Phones do all of it themselves.
+
 export const controlProps = (_role: string, _activate: () => void): object => ({});
 
-/** Takes a covered screen out of the keyboard's reach. Phones do it themselves. */
-export function setCovered(_view: unknown, _covered: boolean): void {}
+/** Takes a screen out of reach. The returned function gives it back, with its focus. */
+export const coverScreen = (_view: unknown): (() => void) | undefined => undefined;
+
+export const recycledListProps: object = {};

@@ -13,6 +13,36 @@ export const controlProps = (role: string, activate: () => void): object => ({
   },
 });
 
-export function setCovered(view: unknown, covered: boolean): void {
-  if (view instanceof HTMLElement) view.inert = covered;
+export function coverScreen(view: unknown): (() => void) | undefined {
+  if (!(view instanceof HTMLElement)) return undefined;
+  const focused = view.querySelector<HTMLElement>('[tabindex]:focus');
+  view.inert = true;
+  return () => {
+    view.inert = false;
+    if (document.activeElement === document.body) focused?.focus({ preventScroll: true });
+  };
 }
+
+const middleOf = (element: Element): number => {
+  const { top, bottom } = element.getBoundingClientRect();
+  return (top + bottom) / 2;
+};
+
+// Recycled rows stand in the page in any order, so Tab has to follow where they are drawn.
+function tabInDrawnOrder(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== 'Tab') return;
+  const inPage = [...event.currentTarget.querySelectorAll<HTMLElement>('[tabindex="0"], input')];
+  const drawn = [...inPage].sort((a, b) => Math.trunc((middleOf(a) - middleOf(b)) / 8));
+  const index = drawn.indexOf(event.target as HTMLElement);
+  if (index < 0) return;
+  const next = drawn[index + (event.shiftKey ? -1 : 1)];
+  if (next) {
+    event.preventDefault();
+    next.focus();
+  } else {
+    // From this end of the list, the browser's own step leaves it.
+    inPage.at(event.shiftKey ? 0 : -1)?.focus({ preventScroll: true });
+  }
+}
+
+export const recycledListProps: object = { onKeyDown: tabInDrawnOrder };

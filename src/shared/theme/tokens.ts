@@ -35,15 +35,17 @@ export const measures = {
   column: 560,
 } as const;
 
-/** Font size and line height. */
+export const MAX_TEXT_SCALE = 2;
+
+/** Font size, line height, and how far it follows the system's text size. Large type grows less. */
 export const typeScale = {
-  hero: [52, 60],
-  title: [30, 36],
-  heading: [22, 28],
-  section: [17, 22],
-  body: [15, 20],
-  secondary: [13, 18],
-  label: [11, 15],
+  hero: [52, 60, 1.5],
+  title: [30, 36, 1.25],
+  heading: [22, 28, 1.5],
+  section: [17, 22, MAX_TEXT_SCALE],
+  body: [15, 20, MAX_TEXT_SCALE],
+  secondary: [13, 18, MAX_TEXT_SCALE],
+  label: [11, 15, MAX_TEXT_SCALE],
 } as const;
 
 export const fontFaces = {
@@ -56,5 +58,3 @@ export const motion = {
   fadeMs: 280,
   spring: { damping: 24, stiffness: 320, mass: 0.8 },
 } as const;
-
-export const MAX_TEXT_SCALE = 2;

@@ -18,6 +18,7 @@ export function Photo({ path, className, iconSize = 22 }: PhotoProps): ReactElem
   const shown = uri !== undefined && uri !== brokenUri;
   return (
     <View
+      aria-hidden
       testID={shown ? undefined : 'photo-placeholder'}
       className={`items-center justify-center overflow-hidden bg-line ${className}`}
     >
@@ -26,8 +27,7 @@ export function Photo({ path, className, iconSize = 22 }: PhotoProps): ReactElem
         <Image
           testID="photo"
           source={{ uri }}
-          alt=""
-          accessible={false}
+
           // A disk cache would keep a copy after the photo is deleted.
           cachePolicy="memory"
           recyclingKey={path}

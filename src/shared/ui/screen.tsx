@@ -10,7 +10,7 @@ import {
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/shared/navigation';
-import { setCovered } from '@/shared/platform/control-props';
+import { coverScreen } from '@/shared/platform/control-props';
 import { FormScroll } from '@/shared/platform/keyboard';
 import { measures } from '@/shared/theme';
 import { IconButton } from './button';
@@ -20,7 +20,7 @@ import { Heading, Text } from './text';
 export function Stage({ children }: PropsWithChildren): ReactElement {
   const view = useRef<ComponentRef<typeof View>>(null);
   const focused = useIsFocused();
-  useEffect(() => setCovered(view.current, !focused), [focused]);
+  useEffect(() => (focused ? undefined : coverScreen(view.current)), [focused]);
   return (
     <View ref={view} className="flex-1">
       {children}
@@ -52,8 +52,8 @@ export function Screen({ title, subtitle, back, aside, children }: ScreenProps):
           {back && (
             <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />
           )}
-          <View className="max-w-full grow">
-            <Heading level={1} variant={back ? 'heading' : 'title'} maxFontSizeMultiplier={1.5}>
+          <View className={subtitle === undefined ? 'max-w-full grow' : 'flex-1'}>
+            <Heading level={1} variant={back ? 'heading' : 'title'}>
               {title}
             </Heading>
             {subtitle !== undefined && (

@@ -75,6 +75,9 @@ export function Sheet({
           <View pointerEvents="box-none" className={`flex-1 ${COLUMN}`}>
             <BottomSheet
               enablePanDownToClose
+              // Over-drag hides padding below the screen, which a browser scrolls to on focus.
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               accessible={false}
               accessibilityRole={null}
               accessibilityLabel={null}

@@ -26,12 +26,7 @@ export function Stat({ name, figure, unit, icon, tone, hero, testID }: StatProps
         </Text>
       </View>
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text
-          testID={testID}
-          variant={hero ? 'hero' : 'title'}
-          tone={hero ? 'accent' : 'ink'}
-          maxFontSizeMultiplier={1.5}
-        >
+        <Text testID={testID} variant={hero ? 'hero' : 'title'} tone={hero ? 'accent' : 'ink'}>
           {formatCount(figure)}
         </Text>
         {unit !== undefined && <Text tone="soft">{unit}</Text>}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { MAX_TEXT_SCALE, palette, type Tone, type typeScale } from '@/shared/theme';
+import { palette, typeScale, type Tone } from '@/shared/theme';
 
 const VARIANTS: Record<keyof typeof typeScale, string> = {
   hero: 'font-heavy text-hero',
@@ -26,7 +26,7 @@ export function Text(props: TextProps): ReactElement {
   const color = palette[tone ?? (variant === 'label' ? 'soft' : 'ink')];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={typeScale[variant][2]}
       className={`${VARIANTS[variant]} ${weight} ${className}`}
       style={[{ color }, style]}
       {...rest}

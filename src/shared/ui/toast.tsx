@@ -63,8 +63,8 @@ function NoteCard({ isVisible, hide, props }: ToastConfigParams<Note>): ReactEle
           />
           <Text
             variant="secondary"
-            numberOfLines={room && !failed ? 1 : undefined}
-            className="flex-1 py-2 pr-2"
+            numberOfLines={room && !failed ? 2 : undefined}
+            className="flex-1 py-1 pr-2"
           >
             {message}
           </Text>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { PhotoSource } from '@/shared/platform/photo-picker';
-import { Field, IconButton, Notice } from '@/shared/ui';
+import { Field, IconButton, Notice, useLargeText } from '@/shared/ui';
 import { useLogField, useSession } from '../session-context';
 
 interface NameFieldProps {
@@ -15,9 +15,10 @@ export function NameField({ onPhoto, onNext }: NameFieldProps): ReactElement {
   const { value, problem, set, attach } = useLogField('name');
   // After one "Save & next", the keyboard's own key logs the following items.
   const inSitting = useStore(session.state, (state) => state.logged > 0);
+  const largeText = useLargeText();
   return (
     <View>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Field
           ref={attach}
           label="Item name"
@@ -25,7 +26,7 @@ export function NameField({ onPhoto, onNext }: NameFieldProps): ReactElement {
           returnKeyType={inSitting ? 'next' : 'done'}
           submitBehavior={inSitting ? 'submit' : 'blurAndSubmit'}
           blurOnSubmit={!inSitting}
-          className="flex-1"
+          className={largeText ? 'w-full' : 'flex-1'}
           value={value}
           invalid={problem !== undefined}
           onChangeText={set}
