@@ -26,7 +26,7 @@ const sliceInternals = {
   message: 'Enter a slice through its index.',
 };
 const wholeLibraries = {
-  regex: '^(date-fns|zod|@expo/vector-icons|@expo-google-fonts/inter)$',
+  regex: '^(date-fns|zod|@expo-google-fonts/inter)$',
   message: 'Import the part you need by its own path: Metro ships all of an index.',
 };
 const deviceModules = {

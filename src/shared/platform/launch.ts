@@ -1,10 +1,9 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { fontFaces } from '@/shared/theme';
+import { fontFaces, ICON_FONT } from '@/shared/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -16,5 +15,5 @@ export const loadFonts = (): Promise<void> =>
     [fontFaces.regular]: Inter_400Regular,
     [fontFaces.strong]: Inter_600SemiBold,
     [fontFaces.heavy]: Inter_700Bold,
-    ...Ionicons.font,
+    [ICON_FONT]: require('../../../assets/ionicons-subset.ttf'),
   }).catch(() => undefined);

@@ -54,6 +54,8 @@ export const fontFaces = {
   heavy: 'Inter_700Bold',
 } as const;
 
+export const ICON_FONT = 'ionicons-subset';
+
 export const motion = {
   fadeMs: 280,
   spring: { damping: 24, stiffness: 320, mass: 0.8 },

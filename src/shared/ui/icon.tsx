@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { palette, tint, type Tone } from '@/shared/theme';
+import { Text, View } from 'react-native';
+import { ICON_FONT, palette, tint, type Tone } from '@/shared/theme';
+import glyphs from './icon-glyphs.json';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -13,7 +13,16 @@ interface IconProps {
 
 /** Decoration only: the control or text beside it carries the meaning. */
 export function Icon({ name, tone = 'ink', size = 18 }: IconProps): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={palette[tone]} />;
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{ fontFamily: ICON_FONT, fontSize: size, color: palette[tone] }}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
 
 export function IconTile({ name, tone = 'soft', size = 44 }: IconProps): ReactElement {
