@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { countLogged, readStreak } from '@/entities/entry';
 import { read } from '@/shared/db';
 import { localDay, localTimestamp, monthSoFar, weekSoFar } from '@/shared/lib/calendar';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { foldForSearch, matchesSearch, nameKey, tidyLine, tidyText } from '@/shared/lib/text';
 import { SEEDED } from '../support/seeded';
 

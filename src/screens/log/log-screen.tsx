@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { focusTally, readActiveFocus } from '@/entities/focus';
 import { useJournalState } from '@/features/journal-filter';
@@ -49,6 +49,8 @@ export function LogScreen({ route }: RouteProps<'Log'>): ReactElement {
   const opening = useOpening(edit, like);
   const insets = useSafeAreaInsets();
 
+  // A short screen needs every point to keep the outcomes above its keyboard.
+  const roomy = useWindowDimensions().height >= 700;
   // iOS draws the sheet itself, already clear of the status bar.
   const top = Platform.OS === 'ios' ? 0 : insets.top;
   // Beside Cancel or below it, so that a tap meant for Cancel never lands on Undo.
@@ -58,7 +60,9 @@ export function LogScreen({ route }: RouteProps<'Log'>): ReactElement {
     <View className="flex-1 bg-page" style={{ paddingTop: top }}>
       <View className={`flex-1 rounded-t-sheet border-t border-line bg-card ${COLUMN}`}>
         <View className="absolute inset-x-0 -top-0.5">{Platform.OS === 'ios' && <Grabber />}</View>
-        <View className="min-h-field flex-row items-center gap-3 pl-gutter pr-3">
+        <View
+          className={`min-h-field flex-row items-center gap-3 pl-gutter pr-3 ${roomy ? 'pb-2 pt-3' : ''}`}
+        >
           <View className="flex-1 py-0.5">
             <Heading level={1} variant="heading">
               {edit === undefined ? 'Log item' : 'Edit item'}

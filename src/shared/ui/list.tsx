@@ -12,6 +12,8 @@ export function List<Item>(
       // In a browser any scroll counts as a drag, also one that the app makes while typing.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"
+      // The phones' default. The browser's is twice that, and every filter would redraw it all.
+      drawDistance={250}
       {...recycledListProps}
       {...props}
     />
