@@ -134,6 +134,24 @@ test('an export of more than one batch holds every record once', async () => {
   ).toEqual(entries.map(({ name }) => name).reverse());
 });
 
+test('an independent reader finds each of many photos whole', async () => {
+  const entries = Array.from({ length: 120 }, (_, n) =>
+    anEntry('Box', { photoPath: `photos/${n}.jpg` }),
+  );
+  const photos = Object.fromEntries(
+    entries.map(({ photoPath }, n) => [photoPath, new Uint8Array(n * 300).fill(n)]),
+  );
+  await given({ entries }, photos);
+  const zip = await exportBytes();
+  const files = unzip(zip);
+  expect(Object.keys(files)).toHaveLength(122);
+  expect(
+    Object.keys(photos).filter((path) => !Buffer.from(files[path]).equals(photos[path])),
+  ).toEqual([]);
+  await eraseEverything();
+  expect((await restoreBytes(zip)).photos.size).toBe(120);
+});
+
 test('text is exact in JSON, and one text cell each in CSV', async () => {
   const space = aSpace('@home');
   const entries = [

@@ -83,7 +83,13 @@ function readJournal<Row = JournalRow>(
 export type EntryMark = Pick<JournalRow, 'id' | 'day' | 'spaceId'>;
 
 /** Everything that matches, loaded or not, with just enough to select it. */
-export function readEntryMarks(sql: Sql, filter: EntryFilter): Promise<EntryMark[]> {
+export async function readEntryMarks(sql: Sql, filter: EntryFilter): Promise<EntryMark[]> {
   const [where, ...values] = allOf(conditionsFor(filter));
-  return sql.all(`SELECT id, day, space_id AS spaceId FROM entries e WHERE ${where}`, ...values);
+  // One text crosses from SQLite several times faster than thousands of rows.
+  const result = await sql.one<{ marks: string }>(
+    `SELECT json_group_array(json_array(id, day, space_id)) AS marks FROM entries e WHERE ${where}`,
+    ...values,
+  );
+  const marks = JSON.parse(result?.marks ?? '[]') as [string, Day, string | null][];
+  return marks.map(([id, day, spaceId]) => ({ id, day, spaceId }));
 }

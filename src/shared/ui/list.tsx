@@ -3,6 +3,9 @@ import type { ReactElement, Ref } from 'react';
 import { Platform } from 'react-native';
 import { recycledListProps } from '@/shared/platform/control-props';
 
+// A screenful in one pass. The default of two rows at a time lays the screen out again for each.
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
+
 /** A virtualised list. Its rows are recycled, so they must keep no state of their own. */
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
@@ -14,6 +17,7 @@ export function List<Item>(
       keyboardShouldPersistTaps="handled"
       // The phones' default. The browser's is twice that, and every filter would redraw it all.
       drawDistance={250}
+      overrideProps={FIRST_DRAW}
       {...recycledListProps}
       {...props}
     />

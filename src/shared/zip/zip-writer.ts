@@ -55,13 +55,14 @@ function lazyStream(load: () => Promise<Uint8Array[]>, fail: (error: unknown) =>
   return stream;
 }
 
-/** Writes the sources uncompressed, loading each only after everything before it is written. */
-export async function writeZip(
-  sources: ZipSource[],
-  write: (bytes: Uint8Array<ArrayBuffer>) => Promise<void>,
-): Promise<void> {
+type Bytes = Uint8Array<ArrayBuffer>;
+type Write = (bytes: Bytes) => Promise<void>;
+
+/** Writes the files' contents, and resolves to their records for the archive's directory. */
+async function writeBatch(sources: ZipSource[], write: Write): Promise<Bytes[]> {
   const zip = new JSZip();
-  const output: Uint8Array<ArrayBuffer>[] = [];
+  const output: Bytes[] = [];
+  const directory: Bytes[] = [];
   const drain = async (): Promise<void> => {
     for (const bytes of joinSmall(output.splice(0))) await write(bytes);
   };
@@ -73,10 +74,53 @@ export async function writeZip(
     }
     zip
       .generateInternalStream({ type: 'uint8array', compression: 'STORE', streamFiles: false })
-      .on('data', (chunk) => output.push(chunk as Uint8Array<ArrayBuffer>))
+      .on('data', (chunk, { currentFile }) =>
+        (currentFile ? output : directory).push(chunk as Bytes),
+      )
       .on('error', reject)
       .on('end', resolve)
       .resume();
   });
   await drain();
+  // The last is the batch's own end record.
+  return directory.slice(0, -1);
+}
+
+function endRecord(files: number, directoryStart: number, directoryEnd: number): Bytes {
+  const record = new DataView(new ArrayBuffer(22));
+  record.setUint32(0, 0x06054b50, true);
+  record.setUint16(8, files, true);
+  record.setUint16(10, files, true);
+  record.setUint32(12, directoryEnd - directoryStart, true);
+  record.setUint32(16, directoryStart, true);
+  return new Uint8Array(record.buffer);
+}
+
+// jszip builds several kilobytes of machinery for every file before it writes the first.
+const FILES_PER_BATCH = 25;
+/** Where a directory record says at which byte its file starts. */
+const START_FIELD = 42;
+
+/** Writes the sources uncompressed, loading each only after everything before it is written. */
+export async function writeZip(sources: ZipSource[], write: Write): Promise<void> {
+  const directory: Bytes[] = [];
+  let written = 0;
+  const counting: Write = (bytes) => {
+    written += bytes.length;
+    return write(bytes);
+  };
+
+  for (let first = 0; first < sources.length; first += FILES_PER_BATCH) {
+    const batchStart = written;
+    const records = await writeBatch(sources.slice(first, first + FILES_PER_BATCH), counting);
+    for (const { buffer, byteOffset } of records) {
+      const record = new DataView(buffer, byteOffset);
+      record.setUint32(START_FIELD, record.getUint32(START_FIELD, true) + batchStart, true);
+    }
+    directory.push(...joinSmall(records));
+  }
+
+  const directoryStart = written;
+  for (const bytes of directory) await counting(bytes);
+  await write(endRecord(sources.length, directoryStart, written));
 }
