@@ -16,6 +16,7 @@ import {
   screen,
   see,
   send,
+  tab,
   tap,
   textOf,
   textsOf,
@@ -225,6 +226,15 @@ describe('actions', () => {
     expect(rowNames().slice(0, 3)).toEqual(['Drill', 'Drill', 'Pan']);
     await holdAndTap('Pan', 'Select');
     await see('1 selected');
+  });
+
+  test('a selection ends on leaving the Journal', async () => {
+    await openJournal();
+    await selectAll();
+    await see('5 selected');
+    await tab('Today');
+    await tab('Journal');
+    expect(isShown('5 selected')).toBe(false);
   });
 
   test('a day or a space is selected whole, then moved, with Undo', async () => {

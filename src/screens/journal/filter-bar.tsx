@@ -18,8 +18,11 @@ export function FilterBar({ tallies, spaces }: FilterBarProps): ReactElement {
   const { outcomes, spaceIds, dates, search } = useJournalState((state) => state.choices);
   const [sheet, setSheet] = useState<'space' | 'dates' | null>(null);
   const largeText = useLargeText();
+  const { width } = useWindowDimensions();
+  // A wide window may have only a mouse, which cannot scroll sideways.
+  const wrap = width > measures.column;
   // On the narrowest phones the search field needs their room.
-  const chevron = useWindowDimensions().width < 360 ? undefined : 'chevron-down';
+  const chevron = width < 360 ? undefined : 'chevron-down';
   const closeSheet = (): void => setSheet(null);
 
   return (
@@ -47,12 +50,17 @@ export function FilterBar({ tallies, spaces }: FilterBarProps): ReactElement {
         />
       </View>
       <ScrollView
-        horizontal
+        horizontal={!wrap}
         role="group"
         aria-label="Outcomes"
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ gap: 8, paddingHorizontal: measures.gutter }}
+        contentContainerStyle={{
+          flexDirection: 'row',
+          flexWrap: wrap ? 'wrap' : 'nowrap',
+          gap: 8,
+          paddingHorizontal: measures.gutter,
+        }}
       >
         <Chip
           role="checkbox"

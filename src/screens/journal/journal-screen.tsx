@@ -4,6 +4,7 @@ import { updateSettings, useSettings, type JournalView } from '@/entities/settin
 import { useBackup } from '@/features/backup';
 import { filterFor, useJournalState } from '@/features/journal-filter';
 import { write } from '@/shared/db';
+import { useAppNavigation } from '@/shared/navigation';
 import { useToday } from '@/shared/platform/clock';
 import { attempt, Screen, Segment, useLargeText } from '@/shared/ui';
 import { FilterBar } from './filter-bar';
@@ -18,6 +19,7 @@ import { useJournal } from './use-journal';
 const VIEWS: Record<JournalView, string> = { day: 'By day', space: 'By space' };
 
 export function JournalScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const { weekStart, journalView } = useSettings();
   const [chosenView, setView] = useState<JournalView>();
   const view = chosenView ?? journalView;
@@ -32,9 +34,10 @@ export function JournalScreen(): ReactElement {
   // Large text would leave the rows no room under fixed controls.
   const controlsScroll = useLargeText() && !selecting;
 
-  // What a filter hides must not be acted on.
+  // A selection must not outlive what it showed: a filter can hide it, and another screen erase it.
   const filterKey = JSON.stringify(filter);
   useEffect(() => endSelection, [filterKey]);
+  useEffect(() => navigation.addListener('blur', endSelection), [navigation]);
 
   // Last, so that it is queued behind the view's own reads.
   useEffect(() => {

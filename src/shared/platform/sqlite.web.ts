@@ -14,6 +14,8 @@ export async function openSqlite(fileName: string): Promise<SQLiteDatabase> {
   if (!window.isSecureContext) {
     throw new Refusal('A browser keeps records only for an https or localhost address.');
   }
+  // Otherwise the browser may clear the records when it runs short of space.
+  void navigator.storage.persist();
   for (const wait of HANDOVER_WAITS_MS) {
     try {
       return await openDatabaseAsync(fileName);
