@@ -196,6 +196,16 @@ describe('restore', () => {
     ).toBeOnTheScreen();
   });
 
+  test('is not reported as failed when only the picker’s copy cannot be deleted', async () => {
+    await launch('/settings');
+    transfers.toPick = zipHome(aHome(home));
+    device.failOn(/delete .*DocumentPicker/);
+    await tap('Restore from export');
+    await tap('Restore');
+    await see(/^Restored 1 entry/);
+    expect(isShown('Nothing was restored')).toBe(false);
+  });
+
   test('names what is wrong with a file', async () => {
     await launch('/settings');
     transfers.toPick = zipHome(aHome({ schemaVersion: 2 }));

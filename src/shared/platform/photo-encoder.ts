@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Refusal } from '@/shared/lib/refusal';
-import { deleteIfThere } from './photo-files';
+import { deleteIfThere, dropCacheCopy } from './photo-files';
 import { centreSquare, JPEG_QUALITY, UNREADABLE_PHOTO } from './photo-rules';
 
 /** Re-encodes a picked photo, which drops its location tags, and deletes the picker's copy. */
@@ -26,9 +26,7 @@ export async function encodeSquareJpeg(uri: string): Promise<Uint8Array<ArrayBuf
     return await new File(saved.uri).bytes();
   } finally {
     for (const object of held) object.release();
-    for (const leftover of leftovers) {
-      if (leftover.startsWith(Paths.cache.uri)) deleteIfThere(new File(leftover));
-    }
+    for (const leftover of leftovers) dropCacheCopy(leftover);
   }
 }
 

@@ -8,6 +8,15 @@ export function deleteIfThere(item: File | Directory): void {
   if (item.exists) item.delete();
 }
 
+/** Deletes a picker's or encoder's copy. Work that has succeeded must not fail over a cached file. */
+export function dropCacheCopy(uri: string): void {
+  try {
+    if (uri.startsWith(Paths.cache.uri)) deleteIfThere(new File(uri));
+  } catch {
+    // Erase clears it, if the next launch or export has not.
+  }
+}
+
 /** A failed write leaves no partial file. */
 export async function writePhoto(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   try {

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Refusal } from '@/shared/lib/refusal';
-import { deleteIfThere } from './photo-files';
+import { deleteIfThere, dropCacheCopy } from './photo-files';
 import { ZIP_TYPES, type FileKind, type IncomingFile, type OutgoingFile } from './transfer.types';
 
 const exportFolder = (): Directory => new Directory(Paths.cache, 'exports');
@@ -54,7 +54,7 @@ export async function pickZipFile(): Promise<IncomingFile | null> {
     },
     close: () => {
       handle.close();
-      if (picked.uri.startsWith(Paths.cache.uri)) deleteIfThere(file);
+      dropCacheCopy(picked.uri);
     },
   };
 }
